@@ -3,6 +3,9 @@ import { SCORES } from './tones/scores.mjs';
 import { ramp } from './tones/voices.mjs';
 import { encodeWav } from './tones/wav.mjs';
 
+// Xcode refers to the first folder; Android needs copies among its resources.
+const FOLDERS = ['src/assets/tones', 'android/app/src/main/res/raw'];
+
 const SAMPLE_RATE = 44100;
 const BEEP_MS = 120;
 const FADE_SHARE = 0.1;
@@ -31,7 +34,7 @@ const { SOUND_IDS, TONES } = await importConstants('tones');
 
 for (const id of SOUND_IDS) {
   const ms = id === 'beep' ? BEEP_MS : TONES[id].ms;
-  const path = `src/assets/tones/${id}.wav`;
-  writeProjectFile(path, encodeWav(level(record(SCORES[id], ms)), SAMPLE_RATE));
-  console.log(`${path} (${ms} ms)`);
+  const file = encodeWav(level(record(SCORES[id], ms)), SAMPLE_RATE);
+  FOLDERS.forEach(folder => writeProjectFile(`${folder}/${id}.wav`, file));
+  console.log(`${id}.wav: ${ms} ms`);
 }

@@ -1,0 +1,5 @@
+<resources>
+    <color name="accent">#60A5FA</color>
+    <color name="page">#0F172A</color>
+    <color name="launch_background">@color/page</color>
+</resources>
