@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { check, request } from 'react-native-permissions';
 import { selectContact, type Contact } from 'react-native-select-contact';
 import { contacts } from '../../src/services/device/contacts';

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { Linking, Platform } from 'react-native';
 import { links } from '../../src/services/device/links';
 

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { setImmediate as settle } from 'node:timers/promises';
 import { SOUND_IDS } from '../../src/constants/tones';
 import { createSpeaker } from '../../src/services/device/speaker';
