@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { SoundId } from '../constants/tones';
+import type { OutgoingFile } from '../types/sharing';
 import type { Notifier } from './Notifier';
 
 export interface Clock {
@@ -7,6 +8,8 @@ export interface Clock {
   /** Calls back once after the delay. Returns a function that cancels it. */
   after(delayMs: number, callback: () => void): () => void;
   uses24Hours(): boolean;
+  /** The phone's time zone, once it has changed since the process began. */
+  zoneMovedTo(): string | null;
 }
 
 export interface Lifecycle {
@@ -49,13 +52,6 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
-export interface OutgoingFile {
-  fileName: string;
-  contents: string;
-  subject: string;
-  summary: string;
-}
-
 export interface Files {
   /** Resolves to null when the user cancels. */
   pick(): Promise<PickedFile | null>;
@@ -76,11 +72,11 @@ export interface ContactAddress {
 }
 
 /** `askable` can still show the system's prompt; `blocked` needs the phone's Settings. */
-export type ContactsAccess = 'granted' | 'askable' | 'blocked';
+export type PermissionState = 'granted' | 'askable' | 'blocked';
 
 export interface Contacts {
-  access(): Promise<ContactsAccess>;
-  requestAccess(): Promise<ContactsAccess>;
+  access(): Promise<PermissionState>;
+  requestAccess(): Promise<PermissionState>;
   /** Needs access. Resolves to null when the user cancels. */
   pick(): Promise<Contact | null>;
 }

@@ -6,7 +6,7 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 import { selectContact } from 'react-native-select-contact';
-import type { ContactAddress, Contacts, ContactsAccess } from '../Services';
+import type { ContactAddress, Contacts, PermissionState } from '../Services';
 
 const PERMISSION =
   Platform.OS === 'ios'
@@ -14,7 +14,7 @@ const PERMISSION =
     : PERMISSIONS.ANDROID.READ_CONTACTS;
 
 // Android reveals `blocked` only in answer to a request.
-const ACCESS: Record<PermissionStatus, ContactsAccess> = {
+const ACCESS: Record<PermissionStatus, PermissionState> = {
   granted: 'granted',
   limited: 'granted',
   denied: 'askable',

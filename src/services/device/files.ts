@@ -8,7 +8,8 @@ import {
 import { Linking, Platform } from 'react-native';
 import { CachesDirectoryPath, readFile, writeFile } from 'react-native-fs';
 import Share, { Social } from 'react-native-share';
-import type { Files, OutgoingFile } from '../Services';
+import type { OutgoingFile } from '../../types/sharing';
+import type { Files } from '../Services';
 
 const IOS_NO_MAIL_ACCOUNT = 'com.rnshare';
 
