@@ -1,45 +1,25 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ToastHost } from './src/components/Feedback/ToastHost';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import { RootStack } from './src/navigation/RootStack';
+import { StorageGate } from './src/screens/Launch/StorageGate';
+import type { Runtime } from './src/startRuntime';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
-}
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+export const App = ({ runtime }: { runtime: Runtime }) => (
+  <RuntimeContext value={runtime}>
+    <Provider store={runtime.store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar barStyle="light-content" />
+          <StorageGate>
+            <RootStack />
+          </StorageGate>
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  </RuntimeContext>
+);

@@ -1,0 +1,29 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
+
+/** Anything that can be tapped. It dims while pressed or disabled. */
+export const Tap = ({ style, ...rest }: Props) => (
+  <Pressable
+    role="button"
+    {...rest}
+    style={({ pressed }) => [
+      style,
+      pressed && styles.pressed,
+      rest.disabled && styles.disabled,
+    ]}
+  />
+);

@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { SECOND } from '../constants/time';
+import { wholeSecondsLeft } from '../core/runs/position';
+import type { Run } from '../types/run';
+import { useRuntime } from './useRuntime';
+
+/** A figure that depends on the time, read again each unit on the way to `endsAt` while on screen. */
+export const useCountdown = <T extends string | number>(
+  endsAt: number | null,
+  unitMs: number,
+  read: (now: number) => T,
+): T => {
+  const { clock, ticker } = useRuntime();
+  const isFocused = useIsFocused();
+  const subscribe = useCallback(
+    (onTurn: () => void) =>
+      isFocused && endsAt !== null
+        ? ticker.watch(endsAt, unitMs, onTurn)
+        : () => {},
+    [ticker, isFocused, endsAt, unitMs],
+  );
+  return useSyncExternalStore(subscribe, () => read(clock.now()));
+};
+
+export const useSecondsLeft = (run: Run): number =>
+  useCountdown(run.intervalEndsAt, SECOND, now => wholeSecondsLeft(run, now));

@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/metrics';
+
+export const styles = StyleSheet.create({
+  categories: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.gap,
+    paddingBottom: SPACE.hair,
+  },
+});
