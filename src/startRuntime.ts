@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { createDatabase } from './db/database';
 import { factsPublished } from './redux/slices/factsSlice';
 import { createAppStore, type AppStore } from './redux/store';
@@ -22,7 +23,11 @@ export const startRuntime = (services: Services): Runtime => {
   const { clock, lifecycle, notifier } = services;
   const database = createDatabase(services.storage);
   const timekeeper = new Timekeeper(services, database, {
-    onSnapshot: snapshot => store.dispatch(factsPublished(snapshot)),
+    onSnapshot(snapshot) {
+      if (!shallowEqual(snapshot, store.getState().facts)) {
+        store.dispatch(factsPublished(snapshot));
+      }
+    },
     onTaskDue: task => store.dispatch(openDueTask(task)),
   });
   const store: AppStore = createAppStore({ ...services, database, timekeeper });

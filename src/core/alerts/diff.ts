@@ -19,6 +19,14 @@ export const lastDueAt = (
   return repeat ? now - ((now - at) % REPEAT_PERIOD[repeat]) : at;
 };
 
+/** The pending alert is the planned one, or a repeat that will ring that very start. */
+export const standsFor = (pending: Alert, planned: Alert): boolean =>
+  pending.key === planned.key ||
+  (pending.repeat !== null &&
+    planned.kind === 'start' &&
+    planned.timerId === pending.timerId &&
+    lastDueAt(pending, planned.at) === planned.at);
+
 /** A pending repeat keeps its first date, so its next one is worked out. */
 const nextDueAt = (alert: Alert, now: number): number => {
   const last = lastDueAt(alert, now);

@@ -1,5 +1,10 @@
 import { MINUTE } from '../../constants/time';
-import { diffAlerts, lastDueAt, type AlertDiff } from '../../core/alerts/diff';
+import {
+  diffAlerts,
+  lastDueAt,
+  standsFor,
+  type AlertDiff,
+} from '../../core/alerts/diff';
 import { planAlerts } from '../../core/alerts/plan';
 import { offsetAt } from '../../core/schedules/zone';
 import type { Alert, AlertObstacle, PendingAlert } from '../../types/alert';
@@ -10,8 +15,8 @@ import { succeeds } from '../../utils/queues';
 import type { Services } from '../Services';
 import type { Presence } from './Presence';
 
-/** How late the phone may deliver an alert that is due, as inexact alarms do. */
-const DELIVERY_GRACE = 15 * MINUTE;
+/** How late the phone may deliver an alert that is due. */
+const DELIVERY_GRACE = { exact: MINUTE / 2, inexact: 15 * MINUTE };
 
 export interface Armed {
   alerts: { id: string; alert: Alert }[];
@@ -64,7 +69,10 @@ export class AlertKeeper {
         budget: budget - inFlight.filter(({ alert }) => !alert?.repeat).length,
       },
       isForeground ? now + withdrawMs : now,
-    ).filter(({ key }) => !inFlight.some(({ alert }) => alert?.key === key));
+    ).filter(
+      planned =>
+        !inFlight.some(({ alert }) => alert && standsFor(alert, planned)),
+    );
     const settled = pending.filter(item => !inFlight.includes(item));
 
     // iOS holds every trigger as a local time, so a new offset moves them all.
@@ -99,7 +107,11 @@ export class AlertKeeper {
     pending: PendingAlert[],
     { now, lastWatchedAt }: Presence,
   ): PendingAlert[] {
-    const since = Math.max(now - DELIVERY_GRACE, lastWatchedAt);
+    const grace =
+      DELIVERY_GRACE[
+        this.obstacles.includes('exactAlarms') ? 'inexact' : 'exact'
+      ];
+    const since = Math.max(now - grace, lastWatchedAt);
     for (const [id, deliveredAt] of this.deliveries) {
       if (deliveredAt <= since) {
         this.deliveries.delete(id);
