@@ -28,7 +28,7 @@ const dark: Palette = {
   ink: '#F9FAFB',
   muted: '#9CA3AF',
   accent: '#60A5FA',
-  accentTint: '#172554',
+  accentTint: '#1D3658',
   danger: '#F97373',
   caution: '#FCD34D',
   cautionTint: '#3B2F14',

@@ -10,7 +10,7 @@ export const useStyles = themedSheet(palette => ({
     boxShadow: palette.shadow,
     paddingTop: SPACE.tight,
   },
-  label: { ...TYPE.meta, fontWeight: '600' },
+  label: { ...TYPE.meta, fontFamily: 'System', fontWeight: '600' },
   badge: {
     backgroundColor: palette.fill,
     color: palette.onFill,

@@ -41,8 +41,9 @@ export const useStyles = themedSheet(palette => ({
     backgroundColor: palette.page,
   },
   chosen: { borderColor: palette.fill, backgroundColor: palette.fill },
-  choiceText: { fontWeight: '600' },
-  pill: { flexGrow: 1, minHeight: TOUCH_SIZE, paddingHorizontal: 14 },
+  choiceText: { fontSize: 13, fontWeight: '600' },
+  pills: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  pill: { flexGrow: 1, minHeight: TOUCH_SIZE, paddingHorizontal: 9 },
 
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
   swatchCell: {
@@ -63,7 +64,7 @@ export const useStyles = themedSheet(palette => ({
   days: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -SPACE.gap,
+    marginHorizontal: -SPACE.tight,
   },
   dayCell: {
     flex: 1,

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { Label } from '../Basics/Label';
-import { layout } from '../Basics/layout';
 import { Tap } from '../Basics/Tap';
 import { useStyles } from './Form.styles';
 
@@ -21,7 +20,7 @@ export const Pills = <T extends string>({
 }: Props<T>) => {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={layout.wrap}>
+    <View role="radiogroup" aria-label={label} style={styles.pills}>
       {(Object.keys(options) as T[]).map(option => (
         <Tap
           key={option}

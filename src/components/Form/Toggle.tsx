@@ -1,4 +1,4 @@
-import { Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { Hint, Label } from '../Basics/Label';
 import { layout } from '../Basics/layout';
@@ -12,14 +12,21 @@ interface Props {
 
 export const Toggle = ({ label, value, onChange }: Props) => {
   const styles = useStyles();
-  const { fill, outline, onFill } = usePalette();
+  const { fill, accent, outline, rule } = usePalette();
+  // On iOS the track carries the colour; elsewhere the thumb does.
+  const colors =
+    Platform.OS === 'ios'
+      ? { trackColor: { true: fill } }
+      : {
+          trackColor: { true: `${accent}66`, false: rule },
+          thumbColor: value ? accent : outline,
+        };
   return (
     <Switch
       aria-label={label}
       value={value}
       onValueChange={onChange}
-      trackColor={{ true: fill, false: outline }}
-      thumbColor={onFill}
+      {...colors}
       hitSlop={10}
       style={styles.toggle}
     />

@@ -43,9 +43,7 @@ export const PresetRow = memo(({ preset }: { preset: Preset }) => {
       <Card edge={preset.intervals[0].color} style={layout.row}>
         <View style={layout.rowBody}>
           <Label type="row">{title}</Label>
-          <Label type="meta" ink="muted">
-            {detail}
-          </Label>
+          <Label ink="muted">{detail}</Label>
         </View>
         <View style={layout.trailing}>
           <Label type="meta" ink="muted">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { currentInterval, isActive } from '../../core/runs/position';
 import {
   intervalName,
@@ -38,53 +38,57 @@ export const RunCardFrame = ({
   const round = roundText(run, run.currentRepeat);
   const status = runStatusText(run);
   return (
-    <Card testID="run-card" edge={color}>
-      <Tap
-        accessibilityHint="Shows the run in full"
-        onPress={onOpen}
-        style={layout.tightStack}
-      >
-        <View style={layout.row}>
-          <Label type="row" numberOfLines={2} style={layout.fill}>
-            {run.timer.name}
-          </Label>
-          {!!round && (
-            <Label type="meta" ink="muted">
-              {round}
+    <Pressable accessible={false} tabIndex={-1} onPress={onOpen}>
+      <Card testID="run-card" edge={color}>
+        <Tap
+          accessibilityHint="Shows the run in full"
+          onPress={onOpen}
+          style={layout.tightStack}
+        >
+          <View style={layout.row}>
+            <Label type="row" numberOfLines={2} style={layout.fill}>
+              {run.timer.name}
             </Label>
-          )}
-        </View>
-        <View style={layout.row}>
-          <ColorDot color={color} />
-          <View style={layout.rowBody}>
-            <Label numberOfLines={2}>
-              {intervalName(run.timer, run.currentIndex)}
-            </Label>
-            {isActive(run) && !!status && (
-              <Label type="meta" ink="accent" numberOfLines={1}>
-                {status}
+            {!!round && (
+              <Label type="meta" ink="muted">
+                {round}
               </Label>
             )}
           </View>
-          {isActive(run) ? (
-            intervalLeft
-          ) : (
-            <Label type="section">{status}</Label>
-          )}
-        </View>
-        {isActive(run) && <View style={styles.progressTrack}>{progress}</View>}
-      </Tap>
-      {isActive(run) && (
-        <View style={styles.cardFoot}>
-          <View>
-            <Label type="meta" ink="muted">
-              Total left
-            </Label>
-            {totalLeft}
+          <View style={layout.row}>
+            <ColorDot color={color} />
+            <View style={layout.rowBody}>
+              <Label numberOfLines={2}>
+                {intervalName(run.timer, run.currentIndex)}
+              </Label>
+              {isActive(run) && !!status && (
+                <Label type="meta" ink="accent" numberOfLines={1}>
+                  {status}
+                </Label>
+              )}
+            </View>
+            {isActive(run) ? (
+              intervalLeft
+            ) : (
+              <Label type="section">{status}</Label>
+            )}
           </View>
-          <RunControls state={run.state} onControl={onControl} />
-        </View>
-      )}
-    </Card>
+          {isActive(run) && (
+            <View style={styles.progressTrack}>{progress}</View>
+          )}
+        </Tap>
+        {isActive(run) && (
+          <View style={styles.cardFoot}>
+            <View>
+              <Label type="meta" ink="muted">
+                Total left
+              </Label>
+              {totalLeft}
+            </View>
+            <RunControls state={run.state} onControl={onControl} />
+          </View>
+        )}
+      </Card>
+    </Pressable>
   );
 };

@@ -1,5 +1,5 @@
 import { isScheduled } from '../../core/schedules/marks';
-import { useObstacles } from '../../hooks/useObstacles';
+import { useNotificationAccess } from '../../hooks/useObstacles';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { removeObstacle } from '../../redux/thunks/permissions';
 import type { AlertObstacle } from '../../types/alert';
@@ -48,5 +48,5 @@ export const ObstacleNotice = ({
 
 /** The flag on a schedule that is switched on while notifications are off. */
 export const WontFireNotice = ({ timer }: { timer: Timer }) =>
-  useObstacles().includes('permission') &&
+  useNotificationAccess() !== 'granted' &&
   isScheduled(timer) && <ObstacleNotice obstacle="permission" />;

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import TimerIcon from 'lucide-react-native/icons/timer';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { layout } from '../../components/Basics/layout';
 import { EmptyState } from '../../components/Feedback/EmptyState';
@@ -14,6 +14,7 @@ import { MissedList } from '../../components/Schedule/MissedList';
 import { UpcomingList } from '../../components/Schedule/UpcomingList';
 import { DueTasks } from '../../components/Task/DueTasks';
 import { countText } from '../../core/wording/timers';
+import { useScrollToNewest } from '../../hooks/useScrollToNewest';
 import { useActiveRunCount, useStoreValue } from '../../hooks/useStore';
 import type { ScreenProps, TabRoutes } from '../../navigation/routes';
 
@@ -30,11 +31,11 @@ export const RunningScreen = ({ navigation, route: { params } }: Props) => {
     state.facts.ledger.missed.some(({ id }) => id === missedId),
   );
 
-  const list = useRef<ScrollView>(null);
+  const { list, onListLayout, onItemsLayout } = useScrollToNewest(runs.length);
 
   useEffect(() => {
     list.current?.scrollTo({ y: 0, animated: false });
-  }, [missedId]);
+  }, [list, missedId]);
   useEffect(
     () =>
       navigation.addListener(
@@ -61,14 +62,21 @@ export const RunningScreen = ({ navigation, route: { params } }: Props) => {
         }}
       />
       <QuickButtons />
-      <ScrollView ref={list} contentContainerStyle={layout.page}>
+      <ScrollView
+        ref={list}
+        onLayout={onListLayout}
+        contentContainerStyle={layout.page}
+      >
         {leadsWithMissed && <MissedList revealedId={missedId} />}
         <HealthNotices />
         <DueTasks />
-        {runs.map(run => (
-          <RunCard key={run.id} run={run} />
-        ))}
-        {runs.length === 0 && (
+        {runs.length > 0 ? (
+          <View style={layout.stack} onLayout={onItemsLayout}>
+            {runs.map(run => (
+              <RunCard key={run.id} run={run} />
+            ))}
+          </View>
+        ) : (
           <EmptyState
             icon={TimerIcon}
             title="No timers running"
