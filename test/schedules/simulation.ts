@@ -87,7 +87,7 @@ export const simulateYear = async (platform, zone, seed) => {
     skipped.add(`${timer.id} ${next.at}`);
     return world.act(skipStart(timer, next, true));
   };
-  const useTheApp = () => {
+  const changeSomething = () => {
     const timer = random.pick(world.timers);
     const edit = () => saveSchedule(random.pick(START_TONES));
     return random.pick([
@@ -130,7 +130,7 @@ export const simulateYear = async (platform, zone, seed) => {
   }
   while (world.elapsed() < 365 * 86_400) {
     const stopReading = world.runtime.store.subscribe(readLedger);
-    await useTheApp();
+    await changeSomething();
     await passTime(random.below(random.pick([60_000, 60_000, DAY / 4])));
     stopReading();
 

@@ -63,12 +63,10 @@ describe('the simulation fails with the clock-change handling taken out', () => 
 
   test('on iOS, when skipped and repeated times are left to a repeat', async () => {
     const { localInstant } = localTime;
-    jest
-      .spyOn(localTime, 'localInstant')
-      .mockImplementation((...args) => ({
-        ...localInstant(...args),
-        irregular: false,
-      }));
+    jest.spyOn(localTime, 'localInstant').mockImplementation((...args) => ({
+      ...localInstant(...args),
+      irregular: false,
+    }));
     let faults = 0;
     for (const year of YEARS) {
       const { heard } = await simulateYear('ios', ...year);

@@ -174,15 +174,14 @@ test.each([
   ],
   [
     'missing optional fields',
-    edited(
-      file =>
-        (file.intervals = [
-          {
-            durationSec: 30,
-            tasks: [{ type: 'sms', recipient: '+1 555 0100', body: 'Ready' }],
-          },
-        ]),
-    ),
+    edited(file => {
+      file.intervals = [
+        {
+          durationSec: 30,
+          tasks: [{ type: 'sms', recipient: '+1 555 0100', body: 'Ready' }],
+        },
+      ];
+    }),
   ],
   [
     'a number in brackets',

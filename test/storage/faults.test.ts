@@ -15,7 +15,7 @@ const eggs = aTimer('Eggs', [
   { durationSec: 20, waitForTap: true },
   { durationSec: 900, tasks: [aTask()] },
 ]);
-const call = aTimer(
+const reminder = aTimer(
   'Call',
   [{ durationSec: 900, tasks: [aTask({ trigger: 'start' })] }],
   ONCE,
@@ -48,7 +48,7 @@ const busyScenario = async (world, isKilled) => {
 
   for (const [step, seconds] of [
     [save(eggs), 0],
-    [save(call), 0],
+    [save(reminder), 0],
     [save(doomed), 0],
     [start(eggs), 5],
     [start(doomed), 0],

@@ -23,7 +23,7 @@ const wordsFor = ({
   film
     ? {
         title: film,
-        detail: dotted(`${developer} ${dilution}`, `ISO ${iso}`),
+        detail: dotted(`ISO ${iso}`, `${developer} ${dilution}`),
         seconds: intervals[0].durationSec,
       }
     : {
