@@ -170,7 +170,7 @@ test.each([
   ['capitals', CLEAN.replace('"sms"', '"SMS"').replace('"bell"', '"Bell"')],
   [
     'unknown fields',
-    edited((file, first) => (file.extra = first.extra = { a: 1 })),
+    edited((...parts) => parts.forEach(part => (part.extra = { a: 1 }))),
   ],
   [
     'missing optional fields',
