@@ -1,5 +1,6 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { PALETTES, type Palette } from '../constants/palette';
 
-export const usePalette = (): Palette =>
-  useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+export const PaletteContext = createContext(PALETTES.light);
+
+export const usePalette = (): Palette => useContext(PaletteContext);

@@ -1,35 +1,35 @@
 import type { Clock, Lifecycle } from './Services';
 
-/** Countdowns that turn over this close together are drawn in one frame. */
-const SHARED_FRAME_MS = 25;
-
 interface Countdown {
   endsAt: number;
   unitMs: number;
-  turnsAt: number;
+  /** How long a turn may wait, so that it shares a frame with others. */
+  slackMs: number;
   onTurn(): void;
 }
 
 export type Ticker = ReturnType<typeof createTicker>;
 
 /** The routine wakes for the end itself, so the last turn isn't ours. */
-const nextTurn = (endsAt: number, unitMs: number, now: number): number => {
+const nextTurn = ({ endsAt, unitMs }: Countdown, now: number): number => {
   const unitsLeft = Math.ceil((endsAt - now) / unitMs) - 1;
   return unitsLeft > 0 ? endsAt - unitsLeft * unitMs : Infinity;
 };
 
 /** Tells the countdowns on screen when their figures change, from one shared timeout. */
 export const createTicker = (clock: Clock, lifecycle: Lifecycle) => {
-  const countdowns = new Set<Countdown>();
+  const countdowns = new Set<Countdown & { turnsAt: number }>();
   let cancelSleep = () => {};
 
   const sleep = (): void => {
     cancelSleep();
-    const turns = [...countdowns].map(({ turnsAt }) => turnsAt);
-    const first = Math.min(...turns);
-    if (first < Infinity && lifecycle.isForeground()) {
+    const all = [...countdowns];
+    const limit = Math.min(
+      ...all.map(({ turnsAt, slackMs }) => turnsAt + slackMs),
+    );
+    if (limit < Infinity && lifecycle.isForeground()) {
       const wakeAt = Math.max(
-        ...turns.filter(at => at <= first + SHARED_FRAME_MS),
+        ...all.map(({ turnsAt }) => turnsAt).filter(at => at <= limit),
       );
       cancelSleep = clock.after(wakeAt - clock.now(), tick);
     }
@@ -38,7 +38,7 @@ export const createTicker = (clock: Clock, lifecycle: Lifecycle) => {
   const tick = (): void => {
     const now = clock.now();
     for (const countdown of countdowns) {
-      const turnsAt = nextTurn(countdown.endsAt, countdown.unitMs, now);
+      const turnsAt = nextTurn(countdown, now);
       if (turnsAt !== countdown.turnsAt) {
         countdown.turnsAt = turnsAt;
         countdown.onTurn();
@@ -50,13 +50,8 @@ export const createTicker = (clock: Clock, lifecycle: Lifecycle) => {
 
   return {
     /** Calls back each time a whole unit fewer is left. Returns a function that stops it. */
-    watch(endsAt: number, unitMs: number, onTurn: () => void): () => void {
-      const countdown = {
-        endsAt,
-        unitMs,
-        onTurn,
-        turnsAt: nextTurn(endsAt, unitMs, clock.now()),
-      };
+    watch(given: Countdown): () => void {
+      const countdown = { ...given, turnsAt: nextTurn(given, clock.now()) };
       countdowns.add(countdown);
       sleep();
       return () => {

@@ -23,25 +23,21 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-const digits = () =>
-  screen
-    .getAllByTestId('interval-remaining')
-    .map(({ props }) => props.children);
+const textOf = node => node.children?.map(textOf).join('') ?? node;
+const digits = () => screen.getAllByTestId('interval-remaining').map(textOf);
 
 test('a passing second re-renders only digits and progress', async () => {
-  // Everything that draws reads the palette, so its callers are what rendered.
-  const rendered = [];
-  const { usePalette } = palette;
-  jest.spyOn(palette, 'usePalette').mockImplementation(function useSpy() {
-    rendered.push(/at (?!Object)([A-Z]\w+)/.exec(new Error().stack)?.[1]);
-    return usePalette();
-  });
+  // Every screen, card, label and button reads the palette when it renders.
+  const otherRenders = jest.spyOn(palette, 'usePalette');
+  const progressRenders = jest.spyOn(figures, 'ProgressFill');
 
   await act(() => world.wait(1));
   expect(digits()).toEqual(['0:59', '0:59', '0:59']);
-  expect(new Set(rendered)).toEqual(
-    new Set([...Object.keys(figures), 'Label']),
-  );
+  expect(progressRenders).toHaveBeenCalledTimes(3);
+  expect(otherRenders).not.toHaveBeenCalled();
+
+  await act(() => world.wait(60));
+  expect(otherRenders).toHaveBeenCalled();
 });
 
 test('digits change on the second of their own run', async () => {

@@ -1,25 +1,38 @@
-import { useMemo } from 'react';
 import {
   currentInterval,
   secondsAfterInterval,
 } from '../../core/runs/position';
+import { digitsText } from '../../core/wording/durations';
 import { useSecondsLeft } from '../../hooks/useCountdown';
 import type { Run } from '../../types/run';
 import { Digits, ProgressFill } from './Figures';
 
-// Only these follow the passing second. The card around them renders when its run changes.
+/** Bare text, so that the passing second renders nothing that has a style. */
+const TimeLeft = ({ run, plusSec = 0 }: { run: Run; plusSec?: number }) =>
+  digitsText(useSecondsLeft(run) + plusSec);
 
 export const IntervalLeft = ({
   run,
-  size,
+  place,
 }: {
   run: Run;
-  size: 'card' | 'ring';
-}) => <Digits size={size} seconds={useSecondsLeft(run)} />;
+  place: 'card' | 'ring';
+}) => (
+  <Digits place={place} longestSec={currentInterval(run).durationSec}>
+    <TimeLeft run={run} />
+  </Digits>
+);
 
 export const TotalLeft = ({ run }: { run: Run }) => {
-  const afterwards = useMemo(() => secondsAfterInterval(run), [run]);
-  return <Digits size="total" seconds={useSecondsLeft(run) + afterwards} />;
+  const afterwards = secondsAfterInterval(run);
+  return (
+    <Digits
+      place="total"
+      longestSec={currentInterval(run).durationSec + afterwards}
+    >
+      <TimeLeft run={run} plusSec={afterwards} />
+    </Digits>
+  );
 };
 
 export const IntervalProgress = ({ run }: { run: Run }) => {

@@ -49,7 +49,7 @@ export const Ring = ({ run }: { run: Run }) => {
         <Label ink="muted" style={styles.ringLine}>
           {roundText(run, run.currentRepeat)}
         </Label>
-        <IntervalLeft run={run} size="ring" />
+        <IntervalLeft run={run} place="ring" />
         <Label
           ink="accent"
           numberOfLines={1}

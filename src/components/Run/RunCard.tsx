@@ -12,7 +12,7 @@ export const RunCard = memo(({ run }: { run: Run }) => {
   return (
     <RunCardFrame
       run={run}
-      intervalLeft={<IntervalLeft run={run} size="card" />}
+      intervalLeft={<IntervalLeft run={run} place="card" />}
       totalLeft={<TotalLeft run={run} />}
       progress={<IntervalProgress run={run} />}
       onOpen={() => navigation.navigate('RunDetail', { runId: run.id })}

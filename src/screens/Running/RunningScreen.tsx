@@ -2,11 +2,15 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import TimerIcon from 'lucide-react-native/icons/timer';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { layout } from '../../components/Basics/layout';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { PageHeader } from '../../components/Page/PageHeader';
+import {
+  createMovements,
+  SightSensor,
+} from '../../components/Page/SightSensor';
 import { HealthNotices } from '../../components/Run/HealthNotices';
 import { QuickButtons } from '../../components/Run/QuickButtons';
 import { RunCard } from '../../components/Run/RunCard';
@@ -31,6 +35,7 @@ export const RunningScreen = ({ navigation, route: { params } }: Props) => {
     state.facts.ledger.missed.some(({ id }) => id === missedId),
   );
 
+  const [movements] = useState(createMovements);
   const { list, onListLayout, onItemsLayout } = useScrollToNewest(runs.length);
 
   useEffect(() => {
@@ -65,6 +70,9 @@ export const RunningScreen = ({ navigation, route: { params } }: Props) => {
       <ScrollView
         ref={list}
         onLayout={onListLayout}
+        onScroll={movements.announce}
+        onContentSizeChange={movements.announce}
+        scrollEventThrottle={16}
         contentContainerStyle={layout.page}
       >
         {leadsWithMissed && <MissedList revealedId={missedId} />}
@@ -73,7 +81,9 @@ export const RunningScreen = ({ navigation, route: { params } }: Props) => {
         {runs.length > 0 ? (
           <View style={layout.stack} onLayout={onItemsLayout}>
             {runs.map(run => (
-              <RunCard key={run.id} run={run} />
+              <SightSensor key={run.id} movements={movements}>
+                <RunCard run={run} />
+              </SightSensor>
             ))}
           </View>
         ) : (
