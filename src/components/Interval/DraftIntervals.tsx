@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { blankInterval } from '../../core/timers/create';
 import { intervalName } from '../../core/wording/timers';
 import { useIntervalMenu } from '../../hooks/useIntervalMenu';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import {
   useDefaultTone,
   useStoreDispatch,
@@ -35,6 +36,7 @@ export const DraftIntervals = memo(({ error }: { error?: string }) => {
   const defaultTone = useDefaultTone();
   const intervals = useStoreValue(state => state.editor.timer.intervals);
   const { showMenu, menu, hasRoomFor, limitError } = useIntervalMenu(intervals);
+  const shown = useScreenfulFirst(intervals);
   const [drag, setDrag] = useState<Move | null>(null);
 
   const edit = useCallback(
@@ -59,7 +61,7 @@ export const DraftIntervals = memo(({ error }: { error?: string }) => {
     <CaptionedCard caption="Intervals" icon={ListOrdered}>
       {intervals.length > 0 && (
         <View>
-          {intervals.map((interval, index) => (
+          {shown.map((interval, index) => (
             <DraftIntervalRow
               key={interval.id}
               interval={interval}

@@ -7,6 +7,7 @@ import {
   intervalNotes,
   taskWithTrigger,
 } from '../../core/wording/timers';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import type { TimerContent } from '../../types/timer';
 import { CaptionedCard } from '../Basics/Card';
 import { ColorDot } from '../Basics/ColorDot';
@@ -67,17 +68,20 @@ export const IntervalList = ({
 }: {
   timer: TimerContent;
   currentIndex?: number;
-}) => (
-  <CaptionedCard caption="Intervals" icon={ListOrdered}>
-    <View role="list">
-      {timer.intervals.map(({ id }, index) => (
-        <IntervalLine
-          key={id}
-          timer={timer}
-          index={index}
-          isCurrent={index === currentIndex}
-        />
-      ))}
-    </View>
-  </CaptionedCard>
-);
+}) => {
+  const shown = useScreenfulFirst(timer.intervals);
+  return (
+    <CaptionedCard caption="Intervals" icon={ListOrdered}>
+      <View role="list">
+        {shown.map(({ id }, index) => (
+          <IntervalLine
+            key={id}
+            timer={timer}
+            index={index}
+            isCurrent={index === currentIndex}
+          />
+        ))}
+      </View>
+    </CaptionedCard>
+  );
+};
