@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { scheduleErrors } from '../core/schedules/schema';
+import { tidyName } from '../core/timers/create';
 import { timerSchema } from '../core/timers/schema';
 import { fieldErrors, hasErrors, pointerToErrors } from '../core/validation';
 import { shareTimer } from '../redux/thunks/sharing';
@@ -19,7 +20,7 @@ export const useTimerForm = () => {
   const { write, writeError } = useWrite();
   const [attempts, setAttempts] = useState(0);
 
-  const timer = { ...draft, name: draft.name.trim() };
+  const timer = { ...draft, name: tidyName(draft.name) };
   const findScheduleErrors = () =>
     scheduleErrors(timer.schedule, opened.schedule, clock.now());
   const findErrors = () => ({

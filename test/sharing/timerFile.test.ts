@@ -3,7 +3,7 @@ import { TONE_IDS } from '../../src/constants/tones';
 import { readTimerFile } from '../../src/core/sharing/readTimerFile';
 import { writeTimerFile } from '../../src/core/sharing/writeTimerFile';
 import { finishTask } from '../../src/core/tasks/schema';
-import { timerFrom } from '../../src/core/timers/create';
+import { tidyName, timerFrom } from '../../src/core/timers/create';
 import { timerSchema } from '../../src/core/timers/schema';
 import { fieldErrors, hasErrors } from '../../src/core/validation';
 import { aTask, aTimer } from '../support/builders';
@@ -28,7 +28,7 @@ const edited = edit => {
 describe('properties', () => {
   const text = maxLength =>
     fc.string({ unit: 'binary', maxLength, size: 'max' });
-  const name = maxLength => text(maxLength).map(value => value.trim());
+  const name = maxLength => text(maxLength).map(tidyName);
   const color = fc.stringMatching(/^#[0-9A-F]{6}$/);
   const tone = fc.constantFrom(...TONE_IDS);
   const message = {
@@ -166,6 +166,11 @@ test.each([
     'numbers and booleans in quotes',
     CLEAN.replace(/: (\d+|true|false)/g, ': "$1"'),
   ],
+  [
+    'control characters in a name',
+    CLEAN.replace(' & ', '\\t&\\r\\n').replace('🍰', '🍰\\u0000'),
+  ],
+  ['full-width figures', edited((_, first) => (first.durationSec = '３０'))],
   ['a short colour', edited(file => (file.timer.color = '#f00'))],
   ['capitals', CLEAN.replace('"sms"', '"SMS"').replace('"bell"', '"Bell"')],
   [

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 import { clamp } from '../../utils/clamp';
-import { shorten } from '../timers/create';
+import { shorten, tidyName } from '../timers/create';
 import { characterCount } from '../validation';
 import { looseNumber, looseText, parsed } from './looseValues';
 
@@ -40,7 +40,7 @@ export const fieldReader = (source: Record<string, unknown>, warn: Warn) => {
     },
 
     name(limit: number): string {
-      const name = read('name', looseText, '').trim();
+      const name = tidyName(read('name', looseText, ''));
       if (characterCount(name) > limit) {
         warn(`the name was shortened to ${limit} characters.`);
       }

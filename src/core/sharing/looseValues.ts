@@ -3,7 +3,7 @@ import { colorSchema } from '../timers/schema';
 
 // Values as people type them: "30" for 30, "TRUE" for true, "SMS" for sms, #f00 for #FF0000.
 
-const trimmed = v.pipe(v.string(), v.trim());
+const trimmed = v.pipe(v.string(), v.normalize('NFKC'), v.trim());
 
 export const looseObject = v.pipe(
   v.unknown(),

@@ -23,6 +23,10 @@ export const DEFAULT_WARNING_TONE: ToneId = 'pulse';
 export const colorForPosition = (index: number): string =>
   INTERVAL_COLORS[index % INTERVAL_COLORS.length];
 
+/** A name is one line. Tabs, line breaks and NULs come along with pasted or exported text. */
+export const tidyName = (text: string): string =>
+  text.replace(/\p{Cc}+/gu, ' ').trim();
+
 export const shorten = (text: string, limit: number): string =>
   [...text].slice(0, limit).join('').trim();
 

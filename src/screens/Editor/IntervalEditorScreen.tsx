@@ -12,6 +12,7 @@ import { ToggleRow } from '../../components/Form/Toggle';
 import { DurationFields } from '../../components/Interval/DurationFields';
 import { Page } from '../../components/Page/Page';
 import { DraftTasks } from '../../components/Task/DraftTasks';
+import { tidyName } from '../../core/timers/create';
 import { intervalSchema } from '../../core/timers/schema';
 import { fieldErrors, hasErrors, pointerToErrors } from '../../core/validation';
 import { soundsText } from '../../core/wording/timers';
@@ -33,7 +34,7 @@ export const IntervalEditorScreen = ({
   const change = (changed: Partial<Interval>) =>
     dispatch(editor.intervalEdited(changed));
 
-  const interval = { ...draft, name: draft.name.trim() };
+  const interval = { ...draft, name: tidyName(draft.name) };
   const errors = fieldErrors(intervalSchema, interval);
   const save = () => {
     setHasTriedSaving(true);
