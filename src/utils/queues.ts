@@ -1,4 +1,4 @@
-export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+type Queue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one at a time, in order. A failed job doesn't stop the next. */
 export const createQueue = (): Queue => {

@@ -11,12 +11,12 @@ import {
 
 const SHOWN_AT_MOST = 25;
 
-export type PhoneServices = Pick<
+type PhoneServices = Pick<
   Services,
   'clock' | 'lifecycle' | 'notifier' | 'storage'
 >;
 
-export interface PhoneOptions {
+interface PhoneOptions {
   state: CentreState;
   clock: Clock;
   storage: Services['storage'];

@@ -33,7 +33,7 @@ const START_TONES = ['chime', 'marimba', 'gong', 'whistle', 'fanfare'];
 const QUIET = { startTone: 'silent' };
 
 /** Compares what should have started with what did, each as "timer time". */
-export const tally = (expected, actual) => {
+const tally = (expected, actual) => {
   const [due, seen] = [new Set(expected), new Set(actual)];
   return {
     lost: expected.filter(start => !seen.has(start)).length,

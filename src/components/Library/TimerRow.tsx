@@ -7,7 +7,7 @@ import type { TimerActions } from '../../hooks/useLibraryActions';
 import type { Timer } from '../../types/timer';
 import { Button } from '../Basics/Button';
 import { Card } from '../Basics/Card';
-import { Label } from '../Basics/Label';
+import { Hint, Label } from '../Basics/Label';
 import { layout } from '../Basics/layout';
 import { Tap } from '../Basics/Tap';
 import { WontFireNotice } from '../Schedule/ObstacleNotices';
@@ -36,9 +36,7 @@ export const TimerRow = memo(
                   <Label type="row" numberOfLines={3}>
                     {name}
                   </Label>
-                  <Label type="meta" ink="muted">
-                    {summaryText(timer)}
-                  </Label>
+                  <Hint text={summaryText(timer)} />
                   {schedule.mode !== 'none' && (
                     <ScheduleBadge schedule={schedule} />
                   )}

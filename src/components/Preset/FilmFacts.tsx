@@ -2,7 +2,7 @@ import Film from 'lucide-react-native/icons/film';
 import { StyleSheet, View } from 'react-native';
 import type { Preset } from '../../types/preset';
 import { CaptionedCard } from '../Basics/Card';
-import { Label } from '../Basics/Label';
+import { Hint, Label } from '../Basics/Label';
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row' },
@@ -37,9 +37,7 @@ export const FilmFacts = ({
           <Label style={styles.value}>{value}</Label>
         </View>
       ))}
-      <Label type="meta" ink="muted">
-        A starting point for 35 mm film in a small tank.
-      </Label>
+      <Hint text="A starting point for 35 mm film in a small tank." />
     </CaptionedCard>
   );
 };

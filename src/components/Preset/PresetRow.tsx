@@ -6,7 +6,7 @@ import { digitsText } from '../../core/wording/durations';
 import { dotted, structureText } from '../../core/wording/timers';
 import type { Preset } from '../../types/preset';
 import { Card } from '../Basics/Card';
-import { Label } from '../Basics/Label';
+import { Hint, Label } from '../Basics/Label';
 import { layout } from '../Basics/layout';
 import { Tap } from '../Basics/Tap';
 
@@ -46,9 +46,7 @@ export const PresetRow = memo(({ preset }: { preset: Preset }) => {
           <Label ink="muted">{detail}</Label>
         </View>
         <View style={layout.trailing}>
-          <Label type="meta" ink="muted">
-            {preset.film ? 'Develop' : 'Total'}
-          </Label>
+          <Hint text={preset.film ? 'Develop' : 'Total'} />
           <Label type="digits">{digitsText(seconds)}</Label>
         </View>
       </Card>

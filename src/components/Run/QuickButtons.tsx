@@ -10,7 +10,7 @@ import { startRun } from '../../redux/thunks/runs';
 import { readableOn } from '../../utils/readableOn';
 import { OverlapCard } from '../Basics/Card';
 import { IconLine } from '../Basics/IconLine';
-import { Label } from '../Basics/Label';
+import { Hint, Label } from '../Basics/Label';
 import { layout } from '../Basics/layout';
 import { Tap } from '../Basics/Tap';
 import { useStyles } from './QuickButtons.styles';
@@ -23,7 +23,7 @@ export const QuickButtons = memo(() => {
   if (timers.length === 0) {
     return (
       <OverlapCard style={styles.hint}>
-        <IconLine icon={Zap} text="Timers marked as quick appear here" />
+        <IconLine icon={Zap} text="Your quick buttons appear here" />
       </OverlapCard>
     );
   }
@@ -48,9 +48,7 @@ export const QuickButtons = memo(() => {
               <Label type="row" numberOfLines={1}>
                 {timer.name}
               </Label>
-              <Label type="meta" ink="muted">
-                {digitsText(totalSeconds(timer))}
-              </Label>
+              <Hint text={digitsText(totalSeconds(timer))} />
             </View>
           </Tap>
         ))}

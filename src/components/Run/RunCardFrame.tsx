@@ -9,7 +9,7 @@ import {
 import type { Run, RunControl } from '../../types/run';
 import { Card } from '../Basics/Card';
 import { ColorDot } from '../Basics/ColorDot';
-import { Label } from '../Basics/Label';
+import { Hint, Label } from '../Basics/Label';
 import { layout } from '../Basics/layout';
 import { Tap } from '../Basics/Tap';
 import { useStyles } from './Run.styles';
@@ -49,11 +49,7 @@ export const RunCardFrame = ({
             <Label type="row" numberOfLines={2} style={layout.fill}>
               {run.timer.name}
             </Label>
-            {!!round && (
-              <Label type="meta" ink="muted">
-                {round}
-              </Label>
-            )}
+            <Hint text={round} />
           </View>
           <View style={layout.row}>
             <ColorDot color={color} />
@@ -80,9 +76,7 @@ export const RunCardFrame = ({
         {isActive(run) && (
           <View style={styles.cardFoot}>
             <View>
-              <Label type="meta" ink="muted">
-                Total left
-              </Label>
+              <Hint text="Total left" />
               {totalLeft}
             </View>
             <RunControls state={run.state} onControl={onControl} />

@@ -36,22 +36,14 @@ const nextDueAt = (alert: Alert, now: number): number => {
 };
 
 /** Everything about an alert that can change while its key stays. */
-const contentOf = ({
-  kind,
-  title,
-  body,
-  color,
-  tone,
-  vibrate,
-  task,
-}: Alert): string =>
+const contentOf = ({ task, ...alert }: Alert): string =>
   JSON.stringify([
-    kind,
-    title,
-    body,
-    color,
-    tone,
-    vibrate,
+    alert.kind,
+    alert.title,
+    alert.body,
+    alert.color,
+    alert.tone,
+    alert.vibrate,
     task?.id,
     task?.subject,
     task?.body,

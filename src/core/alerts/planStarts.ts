@@ -4,7 +4,7 @@ import { byTime } from '../../utils/lists';
 import { askToOpenOnLast } from './content';
 import type { Cover } from './startCover';
 
-export interface StartSlots {
+interface StartSlots {
   /** The most that starts may take. */
   most: number;
   /** The most that they can take without displacing another alert of the coming week. */

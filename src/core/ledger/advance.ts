@@ -8,7 +8,7 @@ import { momentCue } from '../runs/cues';
 import { startDueRuns } from '../schedules/startDueRuns';
 import { addDueTasks, dueTasksAt } from '../tasks/dueTasks';
 
-export interface Advanced {
+interface Advanced {
   ledger: Ledger;
   cues: Cue[];
   fellDue: DueTask[];

@@ -3,7 +3,7 @@ import type { Timer, TimerCopy } from '../../types/timer';
 import { isActive, stepLengthMs } from './position';
 
 /** Runs of one saved version of a timer share one copy. */
-export const copyOf = (timer: Timer): TimerCopy => ({
+const copyOf = (timer: Timer): TimerCopy => ({
   id: timer.id,
   copyId: `${timer.id}-${timer.updatedAt}`,
   name: timer.name,

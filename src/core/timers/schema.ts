@@ -3,7 +3,6 @@ import { LIMITS } from '../../constants/limits';
 import { TONE_IDS } from '../../constants/tones';
 import type { Interval, Timer } from '../../types/timer';
 import { scheduleSchema } from '../schedules/schema';
-
 import { taskSchema } from '../tasks/schema';
 import { textUpTo, wholeNumber } from '../validation';
 

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Button } from '../../components/Basics/Button';
 import { CaptionedCard } from '../../components/Basics/Card';
-import { Label } from '../../components/Basics/Label';
+import { Hint } from '../../components/Basics/Label';
 import { Notice } from '../../components/Feedback/Notice';
 import { SliderField } from '../../components/Form/NumberFields';
 import { ToggleRow } from '../../components/Form/Toggle';
@@ -90,9 +90,7 @@ export const SoundSchemeScreen = ({
           max={LIMITS.countdownBeeps}
           onChange={countdownBeeps => change({ countdownBeeps })}
         />
-        <Label type="meta" ink="muted">
-          Beeps sound only while the app is open.
-        </Label>
+        <Hint text="Beeps sound only while the app is open." />
       </CaptionedCard>
       <TonePreviews />
     </Page>

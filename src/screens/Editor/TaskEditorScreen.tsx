@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { Button } from '../../components/Basics/Button';
 import { CaptionedCard } from '../../components/Basics/Card';
-import { Label } from '../../components/Basics/Label';
+import { Hint } from '../../components/Basics/Label';
 import { Dialog } from '../../components/Feedback/Dialog';
 import { Field } from '../../components/Form/Field';
 import { Pills } from '../../components/Form/Pills';
@@ -106,10 +106,7 @@ export const TaskEditorScreen = ({ route }: ScreenProps<'TaskEditor'>) => {
             onChangeText={body => change({ body })}
           />
         )}
-        <Label type="meta" ink="muted">
-          Stagebell opens it filled in. Nothing is dialled or sent until you
-          confirm.
-        </Label>
+        <Hint text="Stagebell opens it filled in. Nothing is dialled or sent until you confirm." />
       </CaptionedCard>
       <Dialog content={question ?? contacts.dialog} />
     </Page>

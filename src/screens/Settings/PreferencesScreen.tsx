@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 import { CaptionedCard } from '../../components/Basics/Card';
-import { Label } from '../../components/Basics/Label';
+import { Hint } from '../../components/Basics/Label';
 import { Notice } from '../../components/Feedback/Notice';
 import { ToggleRow } from '../../components/Form/Toggle';
 import { Page } from '../../components/Page/Page';
@@ -42,9 +42,7 @@ export const PreferencesScreen = () => {
           value={values.defaultTone}
           onChange={defaultTone => change({ defaultTone })}
         />
-        <Label type="meta" ink="muted">
-          The end sound of new intervals and of presets.
-        </Label>
+        <Hint text="The end sound of new intervals and of presets." />
       </CaptionedCard>
       <CaptionedCard caption="Display" icon={Sun}>
         <ToggleRow

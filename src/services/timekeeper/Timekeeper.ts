@@ -32,7 +32,7 @@ export interface Snapshot extends Facts {
   armFailed: boolean;
 }
 
-export interface TimekeeperListener {
+interface TimekeeperListener {
   onSnapshot(snapshot: Snapshot): void;
   /** A task fell due while the user was watching. */
   onTaskDue(task: DueTask): void;
