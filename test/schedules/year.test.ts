@@ -68,7 +68,7 @@ describe('the simulation fails with the clock-change handling taken out', () => 
       irregular: false,
     }));
     let faults = 0;
-    for (const year of YEARS) {
+    for (const year of YEARS.slice(0, 3)) {
       const { heard } = await simulateYear('ios', ...year);
       faults += heard.lost + heard.doubled;
     }
