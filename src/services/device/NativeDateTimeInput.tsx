@@ -1,7 +1,6 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import {
   Keyboard,
@@ -14,21 +13,21 @@ import {
 } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../../hooks/usePalette';
+import { localText } from '../../core/schedules/localTime';
 import type { DateTimeInputProps } from '../Services';
-import { dateTimeInputStyles } from './NativeDateTimeInput.styles';
+import { useStyles } from './NativeDateTimeInput.styles';
 
 // The pickers work in UTC, where daylight saving skips no time of day.
 const PICKER_ZONE = 'UTC';
 
 const MODES = {
   date: {
-    now: () => dayjs().format('YYYY-MM-DD'),
+    now: () => localText(Date.now(), 'YYYY-MM-DD'),
     toDate: (value: string) => new Date(`${value}T12:00:00Z`),
     toValue: (date: Date) => date.toISOString().slice(0, 10),
   },
   time: {
-    now: () => dayjs().format('HH:mm'),
+    now: () => localText(Date.now(), 'HH:mm'),
     toDate: (value: string) => new Date(`2000-01-01T${value}:00Z`),
     toValue: (date: Date) => date.toISOString().slice(11, 16),
   },
@@ -47,7 +46,7 @@ const SpinnerSheet = ({
   onPick,
   onClose,
 }: SpinnerSheetProps) => {
-  const styles = dateTimeInputStyles(usePalette());
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [date, setDate] = useState(initial);
 
@@ -105,7 +104,7 @@ export const NativeDateTimeInput = ({
   text,
   onChange,
 }: DateTimeInputProps) => {
-  const styles = dateTimeInputStyles(usePalette());
+  const styles = useStyles();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const { now, toDate, toValue } = MODES[mode];
   const initialDate = () => toDate(value ?? now());
