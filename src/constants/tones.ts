@@ -18,9 +18,8 @@ export type SoundId = Exclude<ToneId, 'silent'> | 'beep';
 
 export const TONE_IDS = Object.keys(TONES) as ToneId[];
 
-export const SOUND_IDS: SoundId[] = [
-  ...TONE_IDS.filter(id => id !== 'silent'),
-  'beep',
-];
+export const AUDIBLE_TONE_IDS = TONE_IDS.filter(id => id !== 'silent');
+
+export const SOUND_IDS: SoundId[] = [...AUDIBLE_TONE_IDS, 'beep'];
 
 export const DEFAULT_TONE = 'bell';

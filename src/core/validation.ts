@@ -23,6 +23,14 @@ export const wholeNumber = (min: number, max: number, message?: string) =>
     v.maxValue(max, message),
   );
 
+export const parsed = <T>(
+  schema: v.GenericSchema<unknown, T>,
+  value: unknown,
+): T | undefined => {
+  const result = v.safeParse(schema, value);
+  return result.success ? result.output : undefined;
+};
+
 export const fieldErrors = <T>(
   schema: v.GenericSchema<unknown, T>,
   value: T,

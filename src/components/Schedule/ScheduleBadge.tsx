@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import { View } from 'react-native';
+import { isPastOnce } from '../../core/schedules/occurrences';
 import { scheduleText } from '../../core/wording/schedules';
 import { dotted } from '../../core/wording/timers';
 import { useLocalClock } from '../../hooks/useLocalClock';
@@ -11,7 +12,7 @@ import { useStyles } from './Schedule.styles';
 export const ScheduleBadge = ({ schedule }: { schedule: Schedule }) => {
   const styles = useStyles();
   const { now, uses24Hours } = useLocalClock();
-  const isPast = schedule.mode === 'once' && (schedule.startAt ?? now) <= now;
+  const isPast = isPastOnce(schedule, now);
   const isLive = schedule.enabled && !isPast;
   return (
     <View style={[styles.badge, isLive && styles.liveBadge]}>

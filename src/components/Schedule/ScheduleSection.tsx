@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { HOUR, MINUTE } from '../../constants/time';
+import { isPastOnce } from '../../core/schedules/occurrences';
 import type { FieldErrors } from '../../core/validation';
 import { useObstacles } from '../../hooks/useObstacles';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -33,7 +34,7 @@ export const ScheduleSection = ({ timer, errors }: Props) => {
   const switchOn = (mode: Schedule['mode']) => {
     const now = clock.now();
     change({ mode, enabled: true });
-    if (mode === 'once' && (schedule.startAt ?? now) <= now) {
+    if (isPastOnce({ ...schedule, mode }, now)) {
       change({ startAt: now - (now % MINUTE) + HOUR });
     }
     if (mode !== 'none') {

@@ -1,7 +1,7 @@
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
-import { TONE_IDS, TONES } from '../../constants/tones';
+import { AUDIBLE_TONE_IDS, TONES } from '../../constants/tones';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Button } from '../Basics/Button';
 import { CaptionedCard } from '../Basics/Card';
@@ -16,7 +16,7 @@ export const TonePreviews = () => {
   return (
     <CaptionedCard caption="Hear the tones" icon={Music}>
       <View style={layout.wrap}>
-        {TONE_IDS.filter(tone => tone !== 'silent').map(tone => (
+        {AUDIBLE_TONE_IDS.map(tone => (
           <Button
             key={tone}
             label={TONES[tone].label}

@@ -52,6 +52,9 @@ export function* occurrencesAfter(
   }
 }
 
+export const isPastOnce = ({ mode, startAt }: Schedule, now: number): boolean =>
+  mode === 'once' && (startAt ?? now) <= now;
+
 /** The local `HH:mm` at which the schedule starts. */
 export const startTimeOf = ({ mode, startAt, timeOfDay }: Schedule): string =>
   mode === 'once' && startAt !== null ? localText(startAt, 'HH:mm') : timeOfDay;

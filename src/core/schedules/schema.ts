@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Schedule } from '../../types/timer';
 import { wholeNumber, type FieldErrors } from '../validation';
-import { startTimeOf } from './occurrences';
+import { isPastOnce, startTimeOf } from './occurrences';
 
 const timeOfDaySchema = v.pipe(v.string(), v.isoTime());
 
@@ -32,7 +32,7 @@ export const scheduleErrors = (
     errors.weekdays = 'Choose at least one day';
   }
   const isNewlyEntered = mode !== saved.mode || startAt !== saved.startAt;
-  if (mode === 'once' && isNewlyEntered && (startAt ?? now) <= now) {
+  if (isNewlyEntered && isPastOnce(schedule, now)) {
     errors.startAt = 'Choose a time in the future';
   }
   if (mode !== 'none' && endTime === startTimeOf(schedule)) {

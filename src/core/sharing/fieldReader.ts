@@ -1,8 +1,8 @@
 import type * as v from 'valibot';
 import { clamp } from '../../utils/clamp';
 import { shorten, tidyName } from '../timers/create';
-import { characterCount } from '../validation';
-import { looseNumber, looseText, parsed } from './looseValues';
+import { characterCount, parsed } from '../validation';
+import { looseNumber, looseText } from './looseValues';
 
 /** Thrown inside the reader when a file can't become a timer. Its message names the cause. */
 export class Refusal extends Error {}

@@ -39,11 +39,3 @@ export const looseColor = v.pipe(
   ),
   colorSchema,
 );
-
-export const parsed = <T>(
-  schema: v.GenericSchema<unknown, T>,
-  value: unknown,
-): T | undefined => {
-  const result = v.safeParse(schema, value);
-  return result.success ? result.output : undefined;
-};

@@ -15,7 +15,7 @@ import {
   defaultSounds,
 } from '../timers/create';
 import { TOO_MANY_TASKS } from '../timers/schema';
-import { characterCount } from '../validation';
+import { characterCount, parsed } from '../validation';
 import { digitsText } from '../wording/durations';
 import { fieldReader, Refusal, type Warn } from './fieldReader';
 import {
@@ -25,7 +25,6 @@ import {
   looseNumber,
   looseObject,
   looseText,
-  parsed,
 } from './looseValues';
 
 const looseTone = looseChoice(TONE_IDS);

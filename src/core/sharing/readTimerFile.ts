@@ -3,6 +3,7 @@ import type { ToneId } from '../../constants/tones';
 import type { ImportedTimer, ImportResult } from '../../types/sharing';
 import { DEFAULT_TIMER_COLOR } from '../timers/create';
 import { sizeError, TOO_MANY_INTERVALS } from '../timers/schema';
+import { parsed } from '../validation';
 import { fieldReader, Refusal } from './fieldReader';
 import { FILE_FORMAT, FILE_VERSION } from './format';
 import {
@@ -10,7 +11,6 @@ import {
   looseColor,
   looseNumber,
   looseObject,
-  parsed,
 } from './looseValues';
 import { readInterval } from './readInterval';
 

@@ -14,6 +14,12 @@ export const askForNotifications =
     }
   };
 
+export const askForNotificationsOnce = (): Thunk => (dispatch, getState) => {
+  if (!getState().preferences.values.askedForNotifications) {
+    dispatch(askForNotifications());
+  }
+};
+
 /** Asks if the phone will still ask, and otherwise opens the right page of its settings. */
 export const removeObstacle =
   (obstacle: AlertObstacle): Thunk<Promise<void>> =>

@@ -5,7 +5,7 @@ import type { Timer } from '../../types/timer';
 import { newId } from '../../utils/newId';
 import { toastRaised } from '../slices/shellSlice';
 import type { Thunk } from '../store';
-import { askForNotifications } from './permissions';
+import { askForNotificationsOnce } from './permissions';
 
 /** Returns whether the run started. */
 export const startRun =
@@ -15,14 +15,11 @@ export const startRun =
     timekeeper.run((ledger, now) =>
       addRun(ledger, newRun(runId, timer, now, triggeredBy)),
     );
-    const { facts, preferences } = getState();
-    if (!facts.ledger.runs.some(({ id }) => id === runId)) {
+    if (!getState().facts.ledger.runs.some(({ id }) => id === runId)) {
       dispatch(toastRaised('Too many running timers'));
       return false;
     }
-    if (!preferences.values.askedForNotifications) {
-      dispatch(askForNotifications());
-    }
+    dispatch(askForNotificationsOnce());
     return true;
   };
 

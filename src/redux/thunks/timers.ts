@@ -4,21 +4,17 @@ import type { Occurrence } from '../../types/ledger';
 import type { Timer } from '../../types/timer';
 import { succeeds } from '../../utils/queues';
 import type { Thunk } from '../store';
-import { askForNotifications } from './permissions';
+import { askForNotifications, askForNotificationsOnce } from './permissions';
 
 /** Resolves to whether storage took the write. If not, nothing has changed. */
 export type Write = Thunk<Promise<boolean>>;
 
 export const saveTimer =
   (timer: Timer): Write =>
-  async (dispatch, getState, { timekeeper }) => {
+  async (dispatch, _, { timekeeper }) => {
     const saved = await succeeds(() => timekeeper.saveTimer(timer));
-    if (
-      saved &&
-      isScheduled(timer) &&
-      !getState().preferences.values.askedForNotifications
-    ) {
-      dispatch(askForNotifications());
+    if (saved && isScheduled(timer)) {
+      dispatch(askForNotificationsOnce());
     }
     return saved;
   };

@@ -13,6 +13,7 @@ import * as v from 'valibot';
 import { MINUTE } from '../../../constants/time';
 import { deliveryTime, PHONE_LIMITS } from '../../../core/alerts/phoneLimits';
 import { alertSchema } from '../../../core/alerts/schema';
+import { parsed } from '../../../core/validation';
 import type { Alert } from '../../../types/alert';
 import { channelIdFor } from './channels';
 
@@ -94,9 +95,5 @@ export const toTrigger = (
 
 const carriedAlertSchema = v.pipe(v.string(), v.parseJson(), alertSchema);
 
-export const alertIn = (
-  notification: Notification | undefined,
-): Alert | null => {
-  const result = v.safeParse(carriedAlertSchema, notification?.data?.alert);
-  return result.success ? result.output : null;
-};
+export const alertIn = (notification: Notification | undefined): Alert | null =>
+  parsed(carriedAlertSchema, notification?.data?.alert) ?? null;
